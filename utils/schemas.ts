@@ -36,7 +36,7 @@ function createIntegerSchema(range: IntegerRange): v.GenericSchema<number> {
 const amountSchema = createIntegerSchema(ENTRY_AMOUNT_RANGE);
 const goalSchema = createIntegerSchema(GOAL_RANGE);
 const timeOfDaySchema = v.pipe(v.string(), v.isoTime());
-const timestampSchema = v.pipe(
+export const timestampSchema = v.pipe(
   v.string(),
   v.regex(TIMESTAMP_PATTERN),
   v.check((timestamp) => isLocalDate(getLocalDate(timestamp))),
