@@ -1,6 +1,6 @@
-export type ExportFile = { name: string; mimeType: string; text: string };
+import type { PickedFile } from '@/types/import';
 
-export type PickedFile = { name: string; uri: string; sizeBytes: number };
+export type ExportFile = { name: string; mimeType: string; text: string };
 
 export type FileService = {
   /** Resolves in the same way whether the user shared the file or cancelled. */

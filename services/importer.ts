@@ -1,5 +1,5 @@
 import { MAX_IMPORT_MEGABYTES } from '@/constants/limits';
-import type { DateOrder, ValidatedFile } from '@/types/import';
+import type { DateOrder, PickedFile, ValidatedFile } from '@/types/import';
 import type { DateRange } from '@/types/model';
 import { type ProgressListener, scaleProgress } from '@/utils/batches';
 import { ImportFileError } from '@/utils/import/errors';
@@ -9,7 +9,7 @@ import { type Clock, getCurrentDate, getUtcTimestamp } from './clock';
 import type { CryptoProvider } from './crypto';
 import type { Database } from './database/database';
 import type { EntryService } from './entries';
-import type { FileService, PickedFile } from './files';
+import type { FileService } from './files';
 import { applyMerge, getEntryDateRange, type MergePlan, planMerge } from './import-merge';
 
 export type ImportSummary = {

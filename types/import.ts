@@ -1,5 +1,7 @@
 import type { BackupData, Entry } from './model';
 
+export type PickedFile = { name: string; uri: string; sizeBytes: number };
+
 export type ImportSource =
   'backup' | 'mogeumCsv' | 'samsungHealth' | 'waterMinder' | 'waterMinderOunces';
 

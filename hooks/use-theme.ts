@@ -1,0 +1,27 @@
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { type Colors, DARK_COLORS, LIGHT_COLORS } from '@/constants/theme';
+import { memoizeByArguments } from '@/utils/memoize';
+
+const COLORS_BY_SCHEME = { light: LIGHT_COLORS, dark: DARK_COLORS };
+
+type ColorScheme = keyof typeof COLORS_BY_SCHEME;
+
+export const ColorSchemeContext = createContext<ColorScheme>('light');
+
+export function useColors(): Colors {
+  return COLORS_BY_SCHEME[use(ColorSchemeContext)];
+}
+
+/** Returns a hook that gives the style sheet for the current color scheme. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  defineStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const getStyles = memoizeByArguments((scheme: ColorScheme) =>
+    StyleSheet.create(defineStyles(COLORS_BY_SCHEME[scheme])),
+  );
+  return function useStyles() {
+    return getStyles(use(ColorSchemeContext));
+  };
+}
