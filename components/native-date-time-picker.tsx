@@ -7,10 +7,15 @@ import { EARLIEST_DATE } from '@/constants/limits';
 import { useDeviceState } from '@/hooks/use-device-state';
 import { logFailure } from '@/services/log-failure';
 import type { DateTimePickerProps } from '@/services/services';
-import { createZonedTimestamp, getWallClock, resolveWallClock } from '@/utils/time-zone';
+import {
+  createZonedTimestamp,
+  DATE_WITHOUT_DST_TRANSITION,
+  getWallClock,
+  resolveWallClock,
+} from '@/utils/time-zone';
 
-/** Supplies the field that a picker does not edit. No zone has a DST transition on this date. */
-const REFERENCE_WALL_CLOCK = { date: '2021-02-10', time: '12:00' };
+/** Supplies the field that a picker does not edit. */
+const REFERENCE_WALL_CLOCK = { date: DATE_WITHOUT_DST_TRANSITION, time: '12:00' };
 
 type PickerOptions = {
   mode: 'date' | 'time';

@@ -19,6 +19,12 @@ export function ScreenFrame({ children }: { children: ReactNode }): ReactElement
   );
 }
 
+export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.sm);
+  return <View style={[screenStyles.column, styles.footer, { paddingBottom }]}>{children}</View>;
+}
+
 type Props = {
   children: ReactNode;
   /** Stays above the keyboard and the home indicator. */
@@ -27,7 +33,6 @@ type Props = {
 
 export function Screen({ children, footer }: Props): ReactElement {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
   return (
     <ScreenFrame>
       {/* Android needs the padding too: an edge-to-edge window does not resize for the keyboard. */}
@@ -42,17 +47,7 @@ export function Screen({ children, footer }: Props): ReactElement {
         >
           {children}
         </ScrollView>
-        {footer && (
-          <View
-            style={[
-              screenStyles.column,
-              styles.footer,
-              { paddingBottom: Math.max(bottom, SPACING.sm) },
-            ]}
-          >
-            {footer}
-          </View>
-        )}
+        {footer && <ScreenFooter>{footer}</ScreenFooter>}
       </KeyboardAvoidingView>
     </ScreenFrame>
   );

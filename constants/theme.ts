@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-export const LIGHT_COLORS = {
+const LIGHT_COLORS = {
   background: '#F5F9FC',
   backgroundCircle: '#E0EEF8',
   surface: '#FFFFFF',
@@ -23,7 +23,7 @@ export const LIGHT_COLORS = {
 export type Colors = typeof LIGHT_COLORS;
 export type ColorName = keyof Colors;
 
-export const DARK_COLORS: Colors = {
+const DARK_COLORS: Colors = {
   ...LIGHT_COLORS,
   background: '#0B141B',
   backgroundCircle: '#10232F',
@@ -40,6 +40,8 @@ export const DARK_COLORS: Colors = {
   error: '#FF9A9F',
   scrim: 'rgba(0, 0, 0, 0.62)',
 };
+
+export const COLORS_BY_SCHEME = { light: LIGHT_COLORS, dark: DARK_COLORS };
 
 export const SPACING = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 24, xxl: 32 };
 export const RADII = { tile: 12, card: 20, largeCard: 28, hero: 32, pill: 999 };
@@ -70,7 +72,8 @@ export const TEXT_STYLES = {
   body: { fontFamily: medium, fontSize: 16, lineHeight: 23 },
   secondaryStrong: { fontFamily: bold, fontSize: 14, lineHeight: 20 },
   secondary: { fontFamily: medium, fontSize: 14, lineHeight: 20 },
-  calendarDay: { fontFamily: bold, fontSize: 14, lineHeight: 18 },
+  compactStrong: { fontFamily: bold, fontSize: 14, lineHeight: 18 },
+  compact: { fontFamily: medium, fontSize: 13, lineHeight: 17 },
   chip: { fontFamily: bold, fontSize: 13, lineHeight: 18 },
   label: {
     fontFamily: bold,
@@ -95,7 +98,8 @@ export const MAX_FONT_SCALES: Record<TextVariant, number> = {
   body: 2,
   secondaryStrong: 2,
   secondary: 2,
-  calendarDay: 1.3,
+  compactStrong: 1.3,
+  compact: 1.3,
   chip: 2,
   label: 2,
   caption: 1.3,

@@ -1,10 +1,8 @@
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type Colors, DARK_COLORS, LIGHT_COLORS } from '@/constants/theme';
+import { type Colors, COLORS_BY_SCHEME } from '@/constants/theme';
 import { memoizeByArguments } from '@/utils/memoize';
-
-const COLORS_BY_SCHEME = { light: LIGHT_COLORS, dark: DARK_COLORS };
 
 type ColorScheme = keyof typeof COLORS_BY_SCHEME;
 

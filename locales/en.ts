@@ -12,7 +12,6 @@ export const en = {
     retry: 'Retry',
     today: 'Today',
     yesterday: 'Yesterday',
-    loading: 'Loading',
     saveFailed: "Couldn't save, try again",
     loadFailed: "Couldn't load your records. Nothing was changed.",
   },
@@ -27,6 +26,8 @@ export const en = {
     dateWithYear: 'MMM d, yyyy',
     numericDate: 'M/d',
     month: 'MMMM yyyy',
+    shortMonth: 'MMM',
+    year: 'yyyy',
     dayOfMonth: 'd',
     weekday: 'EEE',
     narrowWeekday: 'EEEEE',
@@ -98,6 +99,7 @@ export const en = {
     deleteTitle: 'Delete this entry?',
     deleteMessage: '{{amountMl, integer}} ml at {{time}} will be removed from your record.',
     deleteConfirm: 'Delete entry',
+    deleteCancel: 'Keep entry',
   },
   undo: {
     action: 'Undo',
@@ -128,10 +130,10 @@ export const en = {
     averageCaption_one: 'over {{count}} day',
     averageCaption_other: 'over {{count}} days',
     daysAtGoal: 'Days at goal',
-    // The number between the <value> tags is drawn larger than the rest.
-    averageValue: '<value>{{amountMl, integer}}</value> ml',
-    daysAtGoalValue: '<value>{{reachedDayCount}}</value> of {{dayCount}}',
-    dayValue: '<value>{{totalMl, integer}} ml</value> of {{goalMl, integer}} ml',
+    // The figure between asterisks is drawn larger than the rest.
+    averageValue: '*{{amountMl, integer}}* ml',
+    daysAtGoalValue: '*{{reachedDayCount}}* of {{dayCount}}',
+    dayValue: '*{{totalMl, integer}} ml* of {{goalMl, integer}} ml',
     chartTitle: 'Daily totals',
     goalLegend: 'Goal',
     partial: 'Trends fill in as you log',
@@ -191,6 +193,7 @@ export const en = {
     note: 'You can change these any time in Settings.',
     decline: 'No thanks',
     accept: 'Save choices',
+    trackingPrompt: 'Your advertising ID is used to personalize ads. Your drinks are never shared.',
     adBadge: 'Ad',
   },
   backup: {
@@ -202,7 +205,6 @@ export const en = {
     preparing: 'Preparing…',
     exportFailed: "Couldn't export, try again",
     importCaption: 'Backup or CSV',
-    pickerFailed: "Couldn't open that file, try again",
     note: "Your records aren't included in your phone's cloud backup. Export JSON before you change phones.",
   },
   import: {
@@ -222,7 +224,7 @@ export const en = {
     newCount: 'New drinks',
     presentCount: 'Already here',
     updatedCount: 'Updated by newer edits',
-    goalCount: 'Earlier goals',
+    goalCount: 'Goal changes to add',
     ounceNote: 'Amounts in oz were read as US fluid ounces (29.5735 ml).',
     restoreNote:
       'Your goals, quick amounts, language and reminder hours are restored too. Reminders stay off until you turn them on.',

@@ -1,6 +1,6 @@
-import type { LocalDate, LocalTimestamp } from '@/types/model';
+import type { LocalDate, LocalTimestamp, TimeOfDay } from '@/types/model';
 import { createZonedTimestamp } from '@/utils/time-zone';
-import { getLocalDate } from '@/utils/timestamp';
+import { getLocalDate, getLocalTime } from '@/utils/timestamp';
 
 /** The only source of the current instant and the device's time zone. */
 export type Clock = {
@@ -15,6 +15,10 @@ export function getCurrentTimestamp(clock: Clock): LocalTimestamp {
 
 export function getCurrentDate(clock: Clock): LocalDate {
   return getLocalDate(getCurrentTimestamp(clock));
+}
+
+export function getCurrentTime(clock: Clock): TimeOfDay {
+  return getLocalTime(getCurrentTimestamp(clock));
 }
 
 export function getUtcTimestamp(clock: Clock): string {

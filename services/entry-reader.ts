@@ -33,9 +33,9 @@ export type EntryReader = {
 
 const MAX_DATE = '9999-12-31';
 
-/** Returns the cursor of the first page up to `latestDate`, or of all entries for null. */
-export function createStartCursor(latestDate: LocalDate | null): EntryCursor {
-  return [latestDate ?? MAX_DATE, Number.MAX_SAFE_INTEGER, 0];
+/** Returns the cursor of the first page up to `latestDate`, which defaults to all entries. */
+export function createStartCursor(latestDate: LocalDate = MAX_DATE): EntryCursor {
+  return [latestDate, Number.MAX_SAFE_INTEGER, 0];
 }
 
 function getEntryCursor(entry: StoredEntry): EntryCursor {

@@ -12,7 +12,8 @@ export type TabParamList = {
 
 export type StackParamList = {
   Home: NavigatorScreenParams<TabParamList> | undefined;
-  Import: { pickedFile: PickedFile };
+  /** `pickedFile` is null if the picker failed to deliver the file. */
+  Import: { pickedFile: PickedFile | null };
   About: undefined;
 };
 

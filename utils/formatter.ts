@@ -20,7 +20,7 @@ import {
   TRANSLATIONS,
 } from './i18n';
 import { createCalendarDate, shiftByDays } from './local-date';
-import { hasZoneOffset } from './time-zone';
+import { DATE_WITHOUT_DST_TRANSITION, hasZoneOffset } from './time-zone';
 import { formatOffset, getLocalTime, getStoredOffset } from './timestamp';
 
 type PatternName = keyof Translation['patterns'];
@@ -66,7 +66,8 @@ export function createFormatter(options: FormatterOptions): Formatter {
   }
 
   function formatTime(time: TimeOfDay): string {
-    return applyPattern(createCalendarDate(today, time), uses24HourClock ? 'time24' : 'time12');
+    const calendarDate = new Date(`${DATE_WITHOUT_DST_TRANSITION}T${time}:00`);
+    return applyPattern(calendarDate, uses24HourClock ? 'time24' : 'time12');
   }
 
   return {

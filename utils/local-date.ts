@@ -1,29 +1,32 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
 import type { Day } from 'date-fns';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
+import { formatISO } from 'date-fns/formatISO';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
-import type { DateRange, LocalDate, TimeOfDay } from '@/types/model';
+import type { DateRange, LocalDate } from '@/types/model';
 
 /** 0 is Sunday. */
 export type Weekday = Day;
 
-/** Returns a Date whose getters read UTC, so date-fns gives the same result in every zone. */
-export function createCalendarDate(date: LocalDate, time: TimeOfDay = '00:00'): Date {
-  return new UTCDateMini(`${date}T${time}:00Z`);
+/**
+ * Returns local noon of `date`, as a carrier of calendar fields for date-fns. Its fields read back
+ * unchanged in any zone; its instant has no meaning.
+ */
+export function createCalendarDate(date: LocalDate): Date {
+  return new Date(`${date}T12:00:00`);
 }
 
 function serializeCalendarDate(calendarDate: Date): LocalDate {
-  return calendarDate.toISOString().slice(0, 10);
+  return formatISO(calendarDate, { representation: 'date' });
 }
 
 /** Returns false for malformed text and for dates that do not exist, such as February 30. */
 export function isLocalDate(text: string): boolean {
-  const calendarDate = createCalendarDate(text);
-  return !Number.isNaN(calendarDate.getTime()) && serializeCalendarDate(calendarDate) === text;
+  const midnight = `${text}T00:00:00.000Z`;
+  return new Date(midnight).toJSON() === midnight;
 }
 
 export function shiftByDays(date: LocalDate, dayCount: number): LocalDate {

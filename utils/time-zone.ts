@@ -16,6 +16,9 @@ import {
 /** `time` is `HH:mm` or `HH:mm:ss`. */
 export type WallClock = { date: LocalDate; time: TimeOfDay };
 
+/** Every time of day exists on this date, in every zone. */
+export const DATE_WITHOUT_DST_TRANSITION = '2021-02-10';
+
 const getZoneFormat = memoizeByArguments(
   (timeZone: string) =>
     new Intl.DateTimeFormat('en-US', {

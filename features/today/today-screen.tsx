@@ -1,0 +1,60 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/chip';
+import { LoadError } from '@/components/empty-state';
+import { Screen } from '@/components/screen';
+import { ScreenHeader } from '@/components/screen-header';
+import { EntrySheet } from '@/features/entry-form/entry-sheet';
+import type { EntryFormTarget } from '@/features/entry-form/use-entry-form';
+import { useDeviceState } from '@/hooks/use-device-state';
+import { useEntriesQuery } from '@/hooks/use-entries-query';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useHideSplashScreen } from '@/hooks/use-hide-splash-screen';
+import { useStoredSettings } from '@/hooks/use-stored-settings';
+import { summarizeDay } from '@/utils/day-summary';
+
+import { LatestEntries } from './latest-entries';
+import { PresetRow } from './preset-row';
+import { TotalCard } from './total-card';
+
+export function TodayScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { today } = useDeviceState();
+  const { goals } = useStoredSettings();
+  const { formatDate } = useFormatter();
+  const [formTarget, setFormTarget] = useState<EntryFormTarget | null>(null);
+  const {
+    data: day,
+    isPending,
+    isError,
+    refetch,
+  } = useEntriesQuery(['day', today], (reader) => reader.readDay(today));
+  useHideSplashScreen(!isPending);
+
+  return (
+    <>
+      <Screen>
+        <ScreenHeader
+          title={t('tabs.Today')}
+          accessory={
+            <Chip variant="outlined" icon="calendar" text={formatDate(today, 'shortDate')} />
+          }
+        />
+        {isError && <LoadError onRetry={refetch} />}
+        {day && !isError && (
+          <>
+            <TotalCard day={summarizeDay(day.total, goals)} latestEntry={day.latestEntries[0]} />
+            <PresetRow onCustomPress={() => setFormTarget({})} />
+            <LatestEntries
+              entries={day.latestEntries}
+              entryCount={day.total.count}
+              onEdit={(entry) => setFormTarget({ entry })}
+            />
+          </>
+        )}
+      </Screen>
+      {formTarget && <EntrySheet {...formTarget} onClosed={() => setFormTarget(null)} />}
+    </>
+  );
+}
