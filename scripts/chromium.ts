@@ -1,0 +1,20 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import type { LaunchOptions } from '@playwright/test';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
+
+function findChromium(): string {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = directories.flatMap((directory) =>
+    EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath) throw new Error('chromium is not on PATH; install it or set CHROMIUM_PATH');
+  return executablePath;
+}
+
+export function getLaunchOptions(): LaunchOptions {
+  return { executablePath: findChromium(), args: ['--disable-quic', '--font-render-hinting=none'] };
+}
