@@ -1,0 +1,12 @@
+const { name, slug, scheme, version, userInterfaceStyle, experiments } = require('../app.config');
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  userInterfaceStyle,
+  experiments,
+  web: { output: 'single' },
+};

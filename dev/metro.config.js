@@ -1,0 +1,13 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const productionConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+config.transformer.getTransformOptions = productionConfig.transformer.getTransformOptions;
+// In the browser, expo-sqlite runs as WebAssembly.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;
