@@ -26,6 +26,6 @@ export const useStyles = createThemedStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  unit: { flexShrink: 0, paddingTop: SPACING.xs },
+  unit: { flexShrink: 0, paddingTop: SPACING.sm },
   largeUnit: { paddingTop: 26 },
 }));

@@ -70,7 +70,7 @@ export function AmountField({ label, input, size = 'regular' }: Props): ReactEle
             />
           </View>
           <AppText
-            variant="button"
+            variant={variant === 'total' ? 'button' : 'compactStrong'}
             color="textSubtle"
             style={[styles.unit, variant === 'total' && styles.largeUnit]}
           >

@@ -11,14 +11,23 @@ import { Card } from './card';
 import { Icon, type IconName } from './icon';
 import { IconTile } from './icon-tile';
 
-type Props = { icon: IconName; text: string; action?: { label: string; onPress: () => void } };
+type Props = {
+  /** An icon name, or an illustration. */
+  icon: IconName | ReactElement;
+  text: string;
+  action?: { label: string; onPress: () => void };
+};
 
 export function EmptyState({ icon, text, action }: Props): ReactElement {
   return (
     <Card style={styles.card}>
-      <IconTile size="large">
-        <Icon name={icon} size={28} />
-      </IconTile>
+      {typeof icon === 'string' ? (
+        <IconTile size="large">
+          <Icon name={icon} size={28} />
+        </IconTile>
+      ) : (
+        icon
+      )}
       <AppText variant="body" color="textSubtle" isCentered>
         {text}
       </AppText>

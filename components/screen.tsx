@@ -77,5 +77,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   body: { flex: 1 },
   content: { flexGrow: 1, gap: SPACING.sm, paddingBottom: SPACING.md },
-  footer: { gap: SPACING.xxs, paddingTop: SPACING.xs },
+  footer: { gap: SPACING.xs, paddingTop: SPACING.xs },
 }));

@@ -4,6 +4,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { UNDO_TIMEOUT_MS } from '@/constants/limits';
 import { DURATIONS_MS, SPACING } from '@/constants/theme';
+import { useDeviceState } from '@/hooks/use-device-state';
 import { useObservable } from '@/hooks/use-observable';
 import { useServices } from '@/hooks/use-services';
 import { useSnackbar } from '@/hooks/use-snackbar';
@@ -20,6 +21,7 @@ const ENTERING_ANIMATION = FadeInDown.duration(DURATIONS_MS.short);
 export function SnackbarOutlet({ bottomOffset }: { bottomOffset: number }): ReactElement | null {
   const styles = useStyles();
   const { device } = useServices();
+  const { hasLargeText } = useDeviceState();
   const snackbar = useSnackbar();
   const message = useObservable(snackbar);
 
@@ -33,8 +35,12 @@ export function SnackbarOutlet({ bottomOffset }: { bottomOffset: number }): Reac
   if (!message) return null;
   return (
     <View style={[screenStyles.column, styles.anchor, { bottom: bottomOffset + SPACING.xs }]}>
-      <Animated.View role="alert" entering={ENTERING_ANIMATION} style={styles.snackbar}>
-        {message.isError && <Icon name="alert-circle" color="background" />}
+      <Animated.View
+        role="alert"
+        entering={ENTERING_ANIMATION}
+        style={[styles.snackbar, hasLargeText && styles.stacked]}
+      >
+        {message.isError && !hasLargeText && <Icon name="alert-circle" color="background" />}
         <AppText variant="body" color="background" style={styles.text}>
           {message.text}
         </AppText>
@@ -61,6 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: 18,
     backgroundColor: colors.textPrimary,
   },
-  text: { flex: 1, paddingVertical: SPACING.xs },
-  action: { marginRight: -SPACING.md, paddingHorizontal: SPACING.md },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+  text: { flexGrow: 1, paddingVertical: SPACING.xs },
+  action: { alignItems: 'flex-end', marginRight: -SPACING.md, paddingHorizontal: SPACING.md },
 }));

@@ -11,6 +11,7 @@ import { Touchable } from './touchable';
 
 const THUMB_SIZE = 26;
 const THUMB_TRAVEL = 20;
+const TIMING = { duration: DURATIONS_MS.short };
 
 type Props = {
   icon: IconName;
@@ -25,7 +26,8 @@ export function SwitchRow({ icon, title, description, isOn, onChange }: Props): 
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: DURATIONS_MS.short }) },
+      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, TIMING) },
+      { scale: withTiming(isOn ? 1 : 0.7, TIMING) },
     ],
   }));
 
@@ -43,7 +45,7 @@ export function SwitchRow({ icon, title, description, isOn, onChange }: Props): 
         description={description}
         accessory={
           <View style={[styles.track, isOn && styles.activeTrack]}>
-            <Animated.View style={[styles.thumb, thumbStyle]} />
+            <Animated.View style={[styles.thumb, isOn && styles.activeThumb, thumbStyle]} />
           </View>
         }
       />
@@ -53,16 +55,19 @@ export function SwitchRow({ icon, title, description, isOn, onChange }: Props): 
 
 const useStyles = createThemedStyles((colors) => ({
   track: {
-    padding: 3,
-    paddingRight: 3 + THUMB_TRAVEL,
+    padding: 1.5,
+    paddingRight: 1.5 + THUMB_TRAVEL,
+    borderWidth: 1.5,
     borderRadius: RADII.pill,
-    backgroundColor: colors.outline,
+    borderColor: colors.textSubtle,
+    backgroundColor: colors.background,
   },
-  activeTrack: { backgroundColor: colors.progressFill },
+  activeTrack: { borderColor: colors.progressFill, backgroundColor: colors.progressFill },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     borderRadius: RADII.pill,
-    backgroundColor: colors.highlight,
+    backgroundColor: colors.textSubtle,
   },
+  activeThumb: { backgroundColor: colors.highlight },
 }));

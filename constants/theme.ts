@@ -74,7 +74,7 @@ export const TEXT_STYLES = {
   secondary: { fontFamily: medium, fontSize: 14, lineHeight: 20 },
   compactStrong: { fontFamily: bold, fontSize: 14, lineHeight: 18 },
   compact: { fontFamily: medium, fontSize: 13, lineHeight: 17 },
-  chip: { fontFamily: bold, fontSize: 13, lineHeight: 18 },
+  chip: { fontFamily: bold, fontSize: 13, lineHeight: 19 },
   label: {
     fontFamily: bold,
     fontSize: 12,

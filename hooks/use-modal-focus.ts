@@ -6,10 +6,11 @@ import { useServices } from './use-services';
 type ViewRef = RefObject<HostInstance | null>;
 
 // React Native cannot report which view has screen reader focus, so the last press stands for it.
-let lastPressedRef: ViewRef | null = null;
+// It is a property because React Compiler treats a module variable as constant.
+const lastPress: { viewRef: ViewRef | null } = { viewRef: null };
 
 export function recordPressedView(viewRef: ViewRef): void {
-  lastPressedRef = viewRef;
+  lastPress.viewRef = viewRef;
 }
 
 type ModalFocus = { titleRef: RefObject<Text | null>; focusTitle: () => void };
@@ -20,7 +21,7 @@ export function useModalFocus(): ModalFocus {
   const titleRef = useRef<Text>(null);
 
   useEffect(() => {
-    const openerRef = lastPressedRef;
+    const openerRef = lastPress.viewRef;
     return () => {
       if (openerRef?.current) device.moveAccessibilityFocus(openerRef.current);
     };

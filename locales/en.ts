@@ -225,7 +225,8 @@ export const en = {
     presentCount: 'Already here',
     updatedCount: 'Updated by newer edits',
     goalCount: 'Goal changes to add',
-    ounceNote: 'Amounts in oz were read as US fluid ounces (29.5735 ml).',
+    sampleTitle: 'First in this file',
+    ounceNote: 'Amounts in oz were read as US fluid ounces, 29.5735\u00a0ml each.',
     restoreNote:
       'Your goals, quick amounts, language and reminder hours are restored too. Reminders stay off until you turn them on.',
     mergeNote: 'Nothing is deleted, and your current settings stay as they are.',
@@ -236,7 +237,7 @@ export const en = {
     row: 'Row {{rowNumber, integer}}',
     emptyValue: '(empty)',
     causes: {
-      amount: "The amount isn't a whole number from {{min, integer}} to {{max, integer}} ml",
+      amount: "The amount isn't a whole number from {{min, integer}} to {{max, integer}}\u00a0ml",
       date: "The date can't be read",
       time: "The time can't be read",
       offset: "The time zone can't be read",

@@ -222,6 +222,7 @@ export const ko: Translation = {
     presentCount: '이미 있는 기록',
     updatedCount: '최신 내용으로 바뀔 기록',
     goalCount: '추가할 목표 변경 내역',
+    sampleTitle: '파일의 첫 기록',
     ounceNote: 'oz 단위는 미국 액량 온스(29.5735ml)로 환산했어요.',
     restoreNote:
       '목표, 빠른 기록, 언어, 알림 시간대도 함께 복원돼요. 알림은 직접 켜기 전까지 꺼져 있어요.',

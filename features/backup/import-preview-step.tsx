@@ -12,6 +12,7 @@ import { Footnote, Section } from '@/components/section';
 import { SPACING } from '@/constants/theme';
 import type { ImportPreview } from '@/services/importer';
 
+import { ImportSampleRows } from './import-sample-rows';
 import { ImportSummaryCard } from './import-summary-card';
 import { RowProblemCard } from './row-problem-card';
 import { useStartImport } from './use-start-import';
@@ -37,7 +38,7 @@ export function ImportPreviewStep({
   const changeNote = t(restoresSettings ? 'import.restoreNote' : 'import.mergeNote');
 
   const header = (
-    <View style={[screenStyles.column, styles.header]}>
+    <View style={[screenStyles.column, styles.block]}>
       <ScreenHeader title={t('import.title')} onBack={navigation.goBack} />
       <ImportSummaryCard fileName={fileName} preview={preview} />
       {file.source === 'waterMinderOunces' && <Footnote text={t('import.ounceNote')} />}
@@ -57,6 +58,8 @@ export function ImportPreviewStep({
         keyExtractor={(problem) => String(problem.rowNumber)}
         renderItem={({ item }) => <RowProblemCard problem={item} />}
         ListHeaderComponent={header}
+        ListFooterComponent={<ImportSampleRows entries={file.entries} />}
+        ListFooterComponentStyle={[screenStyles.column, styles.block]}
       />
       <ScreenFooter>
         <SaveError failureCount={failureCount} />
@@ -74,4 +77,4 @@ export function ImportPreviewStep({
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACING.sm, paddingBottom: SPACING.sm } });
+const styles = StyleSheet.create({ block: { gap: SPACING.sm, paddingBottom: SPACING.sm } });

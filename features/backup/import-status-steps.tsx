@@ -1,17 +1,19 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ActionRow } from '@/components/action-row';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
+import { Card } from '@/components/card';
 import { ProgressBar } from '@/components/progress-bar';
 import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { StatusMessage } from '@/components/status-message';
 import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROW_COUNT } from '@/constants/limits';
-import { DURATIONS_MS } from '@/constants/theme';
+import { DURATIONS_MS, SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { ImportSummary } from '@/services/importer';
 import { DATE_ORDERS, type DateOrder, type FileErrorCode } from '@/types/import';
@@ -34,7 +36,16 @@ export function ImportProgressStep({ phase, progress }: ProgressProps): ReactEle
         onBack={phase === 'reading' ? navigation.goBack : undefined}
       />
       <StatusMessage icon="document-text-outline" title={title} text={t(`import.${phase}Note`)}>
-        <ProgressBar label={title} progress={progress} durationMs={DURATIONS_MS.short} />
+        <Card style={styles.progressCard}>
+          <ProgressBar label={title} progress={progress} durationMs={DURATIONS_MS.short} />
+          <AppText
+            aria-hidden
+            variant="secondaryStrong"
+            color="primary"
+            isCentered
+            isTabular
+          >{`${Math.floor(progress * 100)}%`}</AppText>
+        </Card>
       </StatusMessage>
     </Screen>
   );
@@ -108,3 +119,5 @@ export function ImportResultStep({ summary }: { summary: ImportSummary }): React
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ progressCard: { gap: SPACING.xs, padding: SPACING.lg } });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
+import { LoadError } from '@/components/empty-state';
 import { useEntriesQuery } from '@/hooks/use-entries-query';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useStoredSettings } from '@/hooks/use-stored-settings';
@@ -23,13 +24,16 @@ type Props = {
 export function CalendarGrid({ range, monthStart, selectedDate, onSelect }: Props): ReactElement {
   const { goals } = useStoredSettings();
   const { formatDate } = useFormatter();
-  const { data: totals = [] } = useEntriesQuery(['totals', range], (reader) =>
-    reader.readDayTotals(range),
-  );
+  const {
+    data: totals = [],
+    isError,
+    refetch,
+  } = useEntriesQuery(['totals', range], (reader) => reader.readDayTotals(range));
   const dates = listDates(range);
+  if (isError) return <LoadError onRetry={refetch} />;
 
   return (
-    <View style={styles.grid}>
+    <View testID="calendar-grid" style={styles.grid}>
       {dates.slice(0, 7).map((date, columnIndex) => (
         <AppText
           key={columnIndex}

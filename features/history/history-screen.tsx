@@ -50,8 +50,11 @@ export function HistoryScreen({
           />
         }
       />
-      <CalendarCard selectedDate={selectedDate ?? today} onSelect={selectDate} />
-      {status === 'error' && <LoadError onRetry={reloadItems} />}
+      {status === 'error' ? (
+        <LoadError onRetry={reloadItems} />
+      ) : (
+        <CalendarCard selectedDate={selectedDate ?? today} onSelect={selectDate} />
+      )}
       {status === 'success' && items.length === 0 && (
         <EmptyState
           icon="calendar-outline"

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AmountField } from '@/components/amount-field';
 import { AppText } from '@/components/app-text';
-import { Button } from '@/components/button';
+import { Button, ButtonPair } from '@/components/button';
 import { SaveError } from '@/components/error-text';
 import { Screen } from '@/components/screen';
 import { SPACING } from '@/constants/theme';
@@ -35,20 +35,34 @@ function StepHeading({ step }: { step: 'goal' | 'presets' }): ReactElement {
 export function SetupScreen(): ReactElement {
   const { t } = useTranslation();
   const { step, goalInput, quickAmountInputs, failureCount, submitStep, goBack } = useSetup();
+  const { isSmallScreen } = useDeviceState();
   const startImport = useStartImport();
   useHideSplashScreen();
 
+  const submitButton = (
+    <Button
+      label={t(step === 'presets' ? 'setup.finish' : 'setup.continue')}
+      onPress={submitStep}
+    />
+  );
+  const secondaryAction =
+    step === 'welcome'
+      ? { label: t('setup.restore'), onPress: startImport }
+      : { label: t('common.back'), onPress: goBack };
   const footer = (
     <>
       {step === 'presets' && <SaveError failureCount={failureCount} />}
-      <Button
-        label={t(step === 'presets' ? 'setup.finish' : 'setup.continue')}
-        onPress={submitStep}
-      />
-      {step === 'welcome' ? (
-        <Button variant="text" label={t('setup.restore')} onPress={startImport} />
+      {isSmallScreen && step !== 'welcome' ? (
+        // One row leaves room for the field above the keyboard.
+        <ButtonPair>
+          <Button variant="secondary" {...secondaryAction} />
+          {submitButton}
+        </ButtonPair>
       ) : (
-        <Button variant="text" label={t('common.back')} onPress={goBack} />
+        <View style={styles.buttons}>
+          {submitButton}
+          <Button variant="text" {...secondaryAction} />
+        </View>
       )}
     </>
   );
@@ -64,6 +78,7 @@ export function SetupScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  buttons: { gap: SPACING.xxs },
   heading: { gap: SPACING.xs, paddingTop: SPACING.xs },
   spaciousHeading: { paddingTop: SPACING.xl, paddingBottom: SPACING.sm },
 });

@@ -16,12 +16,16 @@ export function PresetTile({ amountMl }: { amountMl: number | null }): ReactElem
   const styles = useStyles();
   const { isSmallScreen } = useDeviceState();
   const { formatNumber } = useFormatter();
+  const amountText = amountMl === null ? '–' : formatNumber(amountMl);
   return (
     <View style={[styles.tile, styles.preset]}>
       <DrinkIcon amountMl={amountMl ?? 0} size={28} color="onPrimary" />
       <View style={styles.amount}>
-        <AppText variant={isSmallScreen ? 'bodyStrong' : 'button'} color="onPrimary">
-          {amountMl === null ? '–' : formatNumber(amountMl)}
+        <AppText
+          variant={isSmallScreen && amountText.length > 3 ? 'secondaryStrong' : 'button'}
+          color="onPrimary"
+        >
+          {amountText}
         </AppText>
         <AppText variant="caption" color="onPrimary">
           {t('common.unit')}
@@ -56,7 +60,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: 2,
     minHeight: 78,
-    paddingHorizontal: SPACING.xxs,
+    paddingHorizontal: 2,
     paddingVertical: SPACING.xs,
     borderRadius: 22,
   },

@@ -11,6 +11,7 @@ import { RADII, SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import { createThemedStyles, useColors } from '@/hooks/use-theme';
 import type { DaySummary, LocalDate } from '@/types/model';
+import type { Trend } from '@/utils/trends';
 
 import { GOAL_LINE_STYLE } from './chart-plot';
 import { FigureText } from './figure-text';
@@ -37,7 +38,8 @@ function DayDetail({ day }: { day: DaySummary }): ReactElement {
   );
 }
 
-export function ChartCard({ days }: { days: DaySummary[] }): ReactElement | null {
+export function ChartCard({ trend }: { trend: Trend }): ReactElement | null {
+  const { days, rangeDayCount } = trend;
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
@@ -60,6 +62,9 @@ export function ChartCard({ days }: { days: DaySummary[] }): ReactElement | null
           </AppText>
         </View>
       </WrappingRow>
+      {days.length < rangeDayCount && (
+        <Chip icon="information-circle-outline" text={t('trends.partial')} />
+      )}
       <TrendChart days={days} selectedDate={selectedDay.date} onSelect={setSelectedDate} />
       <DayDetail day={selectedDay} />
     </Card>

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/chip';
 import { EmptyState, LoadError } from '@/components/empty-state';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
@@ -12,6 +11,7 @@ import { useStoredSettings } from '@/hooks/use-stored-settings';
 import { computeTrend, getTrendRange } from '@/utils/trends';
 
 import { ChartCard } from './chart-card';
+import { ChartIllustration } from './chart-illustration';
 import { RangeToggle } from './range-toggle';
 import { TrendStatistics } from './trend-statistics';
 
@@ -33,7 +33,7 @@ export function TrendsScreen(): ReactElement {
       {isError && <LoadError onRetry={refetch} />}
       {data === null && !isError && (
         <EmptyState
-          icon="stats-chart-outline"
+          icon={<ChartIllustration />}
           text={t('trends.empty')}
           action={{ label: t('history.goToToday'), onPress: () => navigation.navigate('Today') }}
         />
@@ -42,10 +42,7 @@ export function TrendsScreen(): ReactElement {
         <>
           <RangeToggle selectedDayCount={dayCount} onSelect={setDayCount} />
           <TrendStatistics trend={trend} />
-          <ChartCard days={trend.days} />
-          {trend.days.length < trend.rangeDayCount && (
-            <Chip icon="information-circle-outline" text={t('trends.partial')} />
-          )}
+          <ChartCard trend={trend} />
         </>
       )}
     </Screen>
