@@ -1,6 +1,6 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -42,21 +42,27 @@ export function BottomSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { titleRef, focusTitle } = useModalFocus();
-  const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
+  const { confirmation, setConfirmation } = control;
 
   function requestDismiss(): void {
-    Keyboard.dismiss();
-    if (hasUnsavedInput && control.isOpen) setIsDiscardDialogOpen(true);
-    else control.closeSheet();
+    if (confirmation) {
+      setConfirmation(null);
+    } else if (hasUnsavedInput && control.isOpen) {
+      setConfirmation({
+        title: t('sheet.discardTitle'),
+        message: t('sheet.discardMessage'),
+        confirmLabel: t('sheet.discard'),
+        cancelLabel: t('sheet.keepEditing'),
+        onConfirm: control.closeSheet,
+      });
+    } else {
+      control.closeSheet();
+    }
   }
 
-  function closeDiscardDialog(): void {
-    setIsDiscardDialogOpen(false);
-  }
-
-  function discardInput(): void {
-    closeDiscardDialog();
-    control.closeSheet();
+  function acceptConfirmation(): void {
+    setConfirmation(null);
+    confirmation?.onConfirm();
   }
 
   function finishOpening(): void {
@@ -89,6 +95,7 @@ export function BottomSheet({
         />
         <KeyboardAvoidingView
           behavior="padding"
+          aria-hidden={confirmation !== null}
           style={[styles.container, { paddingTop: insets.top + SPACING.xs }]}
         >
           <Animated.View style={[styles.sheet, sheetStyle]}>
@@ -125,17 +132,17 @@ export function BottomSheet({
             </View>
           </Animated.View>
         </KeyboardAvoidingView>
-        {isDiscardDialogOpen && (
-          <Dialog
-            title={t('sheet.discardTitle')}
-            message={t('sheet.discardMessage')}
-            onDismiss={closeDiscardDialog}
-          >
-            <Button variant="destructive" label={t('sheet.discard')} onPress={discardInput} />
+        {confirmation && (
+          <Dialog title={confirmation.title} message={confirmation.message}>
+            <Button
+              variant="destructive"
+              label={confirmation.confirmLabel}
+              onPress={acceptConfirmation}
+            />
             <Button
               variant="secondary"
-              label={t('sheet.keepEditing')}
-              onPress={closeDiscardDialog}
+              label={confirmation.cancelLabel}
+              onPress={() => setConfirmation(null)}
             />
           </Dialog>
         )}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
@@ -12,47 +12,40 @@ import { Card } from './card';
 type Props = {
   title: string;
   message: string;
-  /** Called by Android's back button and VoiceOver's escape gesture. */
-  onDismiss: () => void;
   /** The buttons. */
   children: ReactNode;
 };
 
-export function Dialog({ title, message, onDismiss, children }: Props): ReactElement {
+/** Covers its parent. It is not a Modal, so a sheet and its dialog share one native window. */
+export function Dialog({ title, message, children }: Props): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { titleRef, focusTitle } = useModalFocus();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
+    <View
+      role="alertdialog"
+      aria-modal
       aria-label={title}
-      onShow={focusTitle}
-      onRequestClose={onDismiss}
+      style={[styles.scrim, { paddingTop: top, paddingBottom: bottom }]}
+      onLayout={focusTitle}
     >
-      <View
-        style={[styles.scrim, { paddingTop: top, paddingBottom: bottom }]}
-        onAccessibilityEscape={onDismiss}
-      >
-        <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-          <Card radius="largeCard" style={styles.card}>
-            <AppText ref={titleRef} role="heading" variant="heading" isCentered>
-              {title}
-            </AppText>
-            <AppText variant="body" color="textSubtle" isCentered style={styles.message}>
-              {message}
-            </AppText>
-            {children}
-          </Card>
-        </ScrollView>
-      </View>
-    </Modal>
+      <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+        <Card radius="largeCard" style={styles.card}>
+          <AppText ref={titleRef} role="heading" variant="heading" isCentered>
+            {title}
+          </AppText>
+          <AppText variant="body" color="textSubtle" isCentered style={styles.message}>
+            {message}
+          </AppText>
+          {children}
+        </Card>
+      </ScrollView>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
   card: {
     width: '100%',

@@ -8,19 +8,19 @@ type SystemDialog = {
   title: string;
   message: string;
   choices: string[];
-  onClose: (choice: string | null) => void;
+  onClose: (choice: string) => void;
 };
 
 const currentDialog = createObservable<SystemDialog | null>(null);
 
-/** Resolves to the pressed choice, or to null if the dialog is dismissed. */
+/** Resolves to the pressed choice. */
 export function showSystemDialog(
   title: string,
   message: string,
   choices: string[],
-): Promise<string | null> {
+): Promise<string> {
   return new Promise((resolve) => {
-    const onClose = (choice: string | null): void => {
+    const onClose = (choice: string): void => {
       currentDialog.setValue(null);
       resolve(choice);
     };
@@ -32,7 +32,7 @@ export function SystemDialogOutlet(): ReactElement | null {
   const dialog = useObservable(currentDialog);
   if (!dialog) return null;
   return (
-    <Dialog title={dialog.title} message={dialog.message} onDismiss={() => dialog.onClose(null)}>
+    <Dialog title={dialog.title} message={dialog.message}>
       {dialog.choices.map((choice) => (
         <Button
           key={choice}
