@@ -4,6 +4,7 @@ const { COLORS_BY_SCHEME, FONT_FAMILIES } = require('./constants/theme');
 const { en } = require('./locales/en');
 const { ko } = require('./locales/ko');
 const { version } = require('./package.json');
+const blockedPermissions = require('./plugins/blocked-permissions');
 
 const { light, dark } = COLORS_BY_SCHEME;
 const APP_ID = 'app.mogeum';
@@ -54,15 +55,7 @@ module.exports = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: light.surfaceTint,
     },
-    // Expo's template and linked libraries request these; the app uses none of them.
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.VIBRATE',
-      'com.google.android.c2dm.permission.RECEIVE',
-      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
-    ],
+    blockedPermissions,
   },
   plugins: [
     // Plugins apply their changes in reverse order, so this one must be listed first.
