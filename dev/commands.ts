@@ -42,6 +42,7 @@ export function createDevCommands(
 
   return {
     Data: {
+      'No entries': () => loadSampleData(services, []),
       'Six weeks': () => loadSampleData(services, generateRealisticEntries(services.clock, 42)),
       'One year': () => loadSampleData(services, generateUniformEntries(services.clock, 365)),
       'Ten years': () => loadSampleData(services, generateUniformEntries(services.clock, 3650)),

@@ -5,6 +5,7 @@ import { test as base, expect } from '@playwright/test';
 import { getI18n } from '@/utils/i18n';
 
 const START_TIME = '2027-01-08T15:41:00+09:00';
+const DRAG_STEP_COUNT = 12;
 
 /** Drives the preview as a user would. */
 function createApp(page, locale) {
@@ -69,9 +70,17 @@ function createApp(page, locale) {
   async function dragElement(locator, { x = 0, y = 0 }) {
     await locator.hover();
     const box = await locator.boundingBox();
-    await page.mouse.down();
-    await page.mouse.move(box.x + box.width / 2 + x, box.y + box.height / 2 + y, { steps: 12 });
-    await page.mouse.up();
+    const session = await page.context().newCDPSession(page);
+    for (let step = 0; step <= DRAG_STEP_COUNT; step += 1) {
+      const fraction = step / DRAG_STEP_COUNT;
+      await session.send('Input.dispatchTouchEvent', {
+        type: step === 0 ? 'touchStart' : 'touchMove',
+        touchPoints: [
+          { x: box.x + box.width / 2 + x * fraction, y: box.y + box.height / 2 + y * fraction },
+        ],
+      });
+    }
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 
   return {
