@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useDeferredValue, useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
@@ -23,14 +23,16 @@ export function SnackbarOutlet({ bottomOffset }: { bottomOffset: number }): Reac
   const { device } = useServices();
   const { hasLargeText } = useDeviceState();
   const snackbar = useSnackbar();
-  const message = useObservable(snackbar);
+  const latestMessage = useObservable(snackbar);
+  // Deferred, so that it does not delay the total that the same tap changes.
+  const message = useDeferredValue(latestMessage);
 
   useEffect(() => {
-    if (!message) return;
-    device.announceText(message.text);
+    if (!latestMessage) return;
+    device.announceText(latestMessage.text);
     const timer = setTimeout(() => snackbar.setValue(null), UNDO_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [device, snackbar, message]);
+  }, [device, snackbar, latestMessage]);
 
   if (!message) return null;
   return (

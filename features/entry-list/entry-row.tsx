@@ -1,4 +1,5 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ReanimatedSwipeable, {
@@ -20,7 +21,12 @@ import type { Entry } from '@/types/model';
 
 type Props = { entry: Entry; onEdit: (entry: Entry) => void };
 
-export function EntryRow({ entry, onEdit }: Props): ReactElement {
+/** Each refetch creates new entry objects, so rows compare by value. */
+function arePropsEqual(previous: Props, next: Props): boolean {
+  return replaceEqualDeep(previous, next) === previous;
+}
+
+export const EntryRow = memo(function EntryRow({ entry, onEdit }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { entries } = useServices();
@@ -103,7 +109,7 @@ export function EntryRow({ entry, onEdit }: Props): ReactElement {
       </Touchable>
     </ReanimatedSwipeable>
   );
-}
+}, arePropsEqual);
 
 const useStyles = createThemedStyles((colors) => ({
   row: { backgroundColor: colors.surface },

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/chip';
@@ -12,6 +12,7 @@ import { useEntriesQuery } from '@/hooks/use-entries-query';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useHideSplashScreen } from '@/hooks/use-hide-splash-screen';
 import { useStoredSettings } from '@/hooks/use-stored-settings';
+import type { Entry } from '@/types/model';
 import { summarizeDay } from '@/utils/day-summary';
 
 import { LatestEntries } from './latest-entries';
@@ -30,7 +31,13 @@ export function TodayScreen(): ReactElement {
     isError,
     refetch,
   } = useEntriesQuery(['day', today], (reader) => reader.readDay(today));
+  // The list is the slowest part to render, so it follows the new total instead of delaying it.
+  const listedDay = useDeferredValue(day) ?? day;
   useHideSplashScreen(!isPending);
+
+  function editEntry(entry: Entry): void {
+    setFormTarget({ entry });
+  }
 
   return (
     <>
@@ -42,14 +49,14 @@ export function TodayScreen(): ReactElement {
           }
         />
         {isError && <LoadError onRetry={refetch} />}
-        {day && !isError && (
+        {day && listedDay && !isError && (
           <>
             <TotalCard day={summarizeDay(day.total, goals)} latestEntry={day.latestEntries[0]} />
             <PresetRow onCustomPress={() => setFormTarget({})} />
             <LatestEntries
-              entries={day.latestEntries}
-              entryCount={day.total.count}
-              onEdit={(entry) => setFormTarget({ entry })}
+              entries={listedDay.latestEntries}
+              entryCount={listedDay.total.count}
+              onEdit={editEntry}
             />
           </>
         )}
