@@ -238,6 +238,7 @@ export const en = {
     emptyValue: '(empty)',
     causes: {
       amount: "The amount isn't a whole number from {{min, integer}} to {{max, integer}}\u00a0ml",
+      ambiguousAmount: 'The amount is very small; a spreadsheet may have turned 1.000 into 1',
       date: "The date can't be read",
       time: "The time can't be read",
       offset: "The time zone can't be read",

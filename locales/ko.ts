@@ -235,6 +235,7 @@ export const ko: Translation = {
     emptyValue: '(비어 있음)',
     causes: {
       amount: '마신 양이 {{min, integer}}~{{max, integer}}ml 사이의 정수가 아니에요',
+      ambiguousAmount: '양이 너무 적어요. 스프레드시트가 1.000을 1로 바꿨을 수 있어요',
       date: '날짜를 읽을 수 없어요',
       time: '시간을 읽을 수 없어요',
       offset: '시간대를 읽을 수 없어요',

@@ -25,6 +25,7 @@ export type FileErrorCode =
 /** The cause of skipping one row. */
 export type RowErrorCode =
   | 'amount'
+  | 'ambiguousAmount'
   | 'date'
   | 'time'
   | 'offset'

@@ -98,3 +98,11 @@ test("a backup's invalid entry is listed with its position and field", async () 
   const { file } = await previewText(services, text);
   expect(file.problems).toEqual([{ rowNumber: 2, code: 'field', value: 'updatedAt' }]);
 });
+
+test("WaterMinder's 1.000, saved by a spreadsheet as 1, is listed instead of read as 1 ml", async () => {
+  const { file } = await previewText(
+    services,
+    readFixture('waterminder.csv').replace('"1.000"', '1'),
+  );
+  expect(file.problems).toEqual([{ rowNumber: 5, code: 'ambiguousAmount', value: '1' }]);
+});

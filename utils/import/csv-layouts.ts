@@ -1,10 +1,13 @@
+import { ENTRY_AMOUNT_RANGE } from '@/constants/limits';
 import type { DateOrder, ImportSource } from '@/types/import';
 import type { LocalTimestamp } from '@/types/model';
 
+import { isIntegerInRange } from '../amount-input';
 import { resolveWallClock } from '../time-zone';
 import { createTimestamp } from '../timestamp';
 import { parseMilliliterCell, parseOunceCell } from './amount-cell';
 import { parseDateCell, splitDateTimeCell } from './date-cell';
+import { ImportRowError } from './errors';
 import { parseOffsetCell, parseTimeCell } from './time-cell';
 
 /** Returns the trimmed cell, or an empty string if the file lacks `column`. */
@@ -60,6 +63,15 @@ const samsungHealthLayout: CsvLayout = {
   },
 };
 
+/** WaterMinder writes 1000 as `1.000` in some locales, which a spreadsheet then saves as `1`. */
+function parseWaterMinderMilliliters(text: string): number {
+  const amountMl = parseMilliliterCell(text);
+  if (isIntegerInRange(Math.round(amountMl * 1000), ENTRY_AMOUNT_RANGE)) {
+    throw new ImportRowError('ambiguousAmount', text);
+  }
+  return amountMl;
+}
+
 /** Hydration Value is the volume drunk. Water Value has a drink factor applied, and is not used. */
 function createWaterMinderLayout(
   source: ImportSource,
@@ -82,6 +94,6 @@ function createWaterMinderLayout(
 export const CSV_LAYOUTS: CsvLayout[] = [
   mogeumLayout,
   samsungHealthLayout,
-  createWaterMinderLayout('waterMinder', 'hydrationvalueml', parseMilliliterCell),
+  createWaterMinderLayout('waterMinder', 'hydrationvalueml', parseWaterMinderMilliliters),
   createWaterMinderLayout('waterMinderOunces', 'hydrationvalueoz', parseOunceCell),
 ];

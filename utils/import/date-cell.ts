@@ -2,7 +2,7 @@ import { EARLIEST_DATE } from '@/constants/limits';
 import type { DateOrder } from '@/types/import';
 import type { LocalDate } from '@/types/model';
 
-import { isLocalDate } from '../local-date';
+import { isLocalDate, shiftByDays } from '../local-date';
 import { padTwoDigits } from '../time-of-day';
 import { AmbiguousDateOrderError, ImportRowError } from './errors';
 
@@ -26,6 +26,10 @@ const UNAMBIGUOUS_PATTERNS = [
 // 8.03.2026, 3/8/26
 const YEAR_LAST_PATTERN = /^(\d\d?)[-/.] ?(\d\d?)[-/.](\d\d| ?\d{4})$/;
 
+// A spreadsheet date that has lost its format: 46357 is 2026-12-01.
+const SERIAL_DATE_PATTERN = /^\d{5}$/;
+const SERIAL_DATE_EPOCH = '1899-12-30';
+
 function matchDateFields(text: string, order: DateOrder): DateFields {
   for (const pattern of UNAMBIGUOUS_PATTERNS) {
     const fields = pattern.exec(text)?.groups;
@@ -47,7 +51,8 @@ function matchDate(text: string, order: DateOrder): LocalDate | null {
 }
 
 export function parseDateCell(text: string, order: DateOrder): LocalDate {
-  const date = matchDate(text, order);
+  const isSerial = SERIAL_DATE_PATTERN.test(text);
+  const date = matchDate(isSerial ? shiftByDays(SERIAL_DATE_EPOCH, Number(text)) : text, order);
   if (date === null) throw new ImportRowError('date', text);
   return date;
 }
