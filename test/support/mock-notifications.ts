@@ -8,11 +8,13 @@ function createAsyncMock() {
   return jest.fn(async () => null);
 }
 
-export const addNotificationResponseReceivedListener = jest.fn();
+export const addNotificationResponseReceivedListener = jest.fn(() => ({ remove: jest.fn() }));
 export const clearLastNotificationResponse = jest.fn();
 export const getLastNotificationResponse = jest.fn(() => null);
 export const setNotificationHandler = jest.fn();
 
+export const cancelAllScheduledNotificationsAsync = createAsyncMock();
+export const dismissAllNotificationsAsync = createAsyncMock();
 export const dismissNotificationAsync = createAsyncMock();
 export const getNotificationChannelAsync = createAsyncMock();
 export const getPermissionsAsync = createAsyncMock();
