@@ -20,10 +20,10 @@ const LIGHT_COLORS = {
   highlight: '#FFFFFF',
 };
 
-export type Colors = typeof LIGHT_COLORS;
-export type ColorName = keyof Colors;
+export type ColorPalette = typeof LIGHT_COLORS;
+export type ColorName = keyof ColorPalette;
 
-const DARK_COLORS: Colors = {
+const DARK_COLORS: ColorPalette = {
   ...LIGHT_COLORS,
   background: '#0B141B',
   backgroundCircle: '#10232F',

@@ -3,7 +3,7 @@ import type { LocalDate } from '@/types/model';
 
 import { createRequiredContext } from './required-context';
 
-export type DeviceState = DevicePreferences & {
+type DeviceState = DevicePreferences & {
   today: LocalDate;
   timeZone: string;
   isSmallScreen: boolean;

@@ -1,20 +1,20 @@
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type Colors, COLORS_BY_SCHEME } from '@/constants/theme';
+import { type ColorPalette, COLORS_BY_SCHEME } from '@/constants/theme';
 import { memoizeByArguments } from '@/utils/memoize';
 
 type ColorScheme = keyof typeof COLORS_BY_SCHEME;
 
 export const ColorSchemeContext = createContext<ColorScheme>('light');
 
-export function useColors(): Colors {
+export function useColors(): ColorPalette {
   return COLORS_BY_SCHEME[use(ColorSchemeContext)];
 }
 
 /** Returns a hook that gives the style sheet for the current color scheme. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
-  defineStyles: (colors: Colors) => Styles,
+  defineStyles: (colors: ColorPalette) => Styles,
 ): () => Styles {
   const getStyles = memoizeByArguments((scheme: ColorScheme) =>
     StyleSheet.create(defineStyles(COLORS_BY_SCHEME[scheme])),

@@ -1,7 +1,7 @@
 // Renders the app icons and splash images in assets/ from the glass that the app draws.
 import { chromium } from '@playwright/test';
 
-import { type Colors, COLORS_BY_SCHEME } from '@/constants/theme';
+import { type ColorPalette, COLORS_BY_SCHEME } from '@/constants/theme';
 import { buildWavePath, GLASS_SHAPE } from '@/utils/glass-shape';
 
 import { getLaunchOptions } from './chromium';
@@ -10,7 +10,7 @@ const { light, dark } = COLORS_BY_SCHEME;
 const { outline, highlight, bubbles, width, height } = GLASS_SHAPE;
 const LEVEL = 0.78;
 
-function drawGlass(colors: Colors): string {
+function drawGlass(colors: ColorPalette): string {
   return `
     <linearGradient id="water" x2="0" y2="1">
       <stop stop-color="${colors.waterTop}" /><stop offset="1" stop-color="${colors.waterBottom}" />

@@ -15,7 +15,7 @@ import {
   selectRecentCustomAmounts,
 } from './database/entry-queries';
 
-export type HistoryPage = {
+type HistoryPage = {
   entries: Entry[];
   /** The full total of each date in `entries`, including its entries on other pages. */
   totals: DayTotal[];

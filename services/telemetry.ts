@@ -1,5 +1,5 @@
 /** No event follows a launch or an entry mutation: its timestamp would reveal the entry's time. */
-export type EventName =
+type EventName =
   | 'history_opened'
   | 'trends_opened'
   | 'settings_opened'

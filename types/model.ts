@@ -11,7 +11,7 @@ export type LocalTimestamp = string;
 export type DateRange = { startDate: LocalDate; endDate: LocalDate };
 
 export const ENTRY_SOURCES = ['app', 'custom', 'notification'] as const;
-export type EntrySource = (typeof ENTRY_SOURCES)[number];
+type EntrySource = (typeof ENTRY_SOURCES)[number];
 
 export type Entry = {
   id: string;

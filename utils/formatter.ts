@@ -25,7 +25,7 @@ import { formatOffset, getLocalTime, getStoredOffset } from './timestamp';
 
 type PatternName = keyof Translation['patterns'];
 
-export type FormatterOptions = {
+type FormatterOptions = {
   locale: LocaleSetting;
   languageTags: string[];
   uses24HourClock: boolean;

@@ -1,6 +1,6 @@
 export type Unsubscribe = () => void;
 
-export type Emitter<Payload> = {
+type Emitter<Payload> = {
   subscribe: (listener: (payload: Payload) => void) => Unsubscribe;
   emit: (payload: Payload) => void;
 };

@@ -7,7 +7,7 @@ import type { ImportPreview, ImportSummary } from '@/services/importer';
 import type { DateOrder, PickedFile } from '@/types/import';
 import { AmbiguousDateOrderError, ImportFileError } from '@/utils/import/errors';
 
-export type ImportState =
+type ImportState =
   | { phase: 'reading' | 'saving'; progress: number }
   | { phase: 'dateOrder'; sampleDate: string; chooseDateOrder: (order: DateOrder) => void }
   | { phase: 'error'; error: ImportFileError }

@@ -5,7 +5,7 @@ import { runInTransaction, type SqlConnection } from './connection';
 import { migrateSchema } from './migrations';
 
 /** `settings` covers the settings row and the goal records. */
-export type DataScope = 'entries' | 'settings';
+type DataScope = 'entries' | 'settings';
 
 type DatabaseTask<Result> = (connection: SqlConnection) => Promise<Result>;
 

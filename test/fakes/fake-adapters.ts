@@ -10,7 +10,7 @@ import { createFakeReminderScheduler, type FakeReminderScheduler } from './fake-
 import { openMemoryConnection } from './memory-connection';
 import { createSqlFaults, type SqlFaults } from './sql-faults';
 
-export type FakeAdapters = Adapters & {
+type FakeAdapters = Adapters & {
   clock: Clock & { timeZone: string };
   device: FakeDevice;
   files: FakeFiles;

@@ -36,7 +36,7 @@ const settingsAndGoalsSchema = v.object({
   }),
 });
 
-function parseJson(text: string): unknown {
+function parseBackupJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
@@ -55,7 +55,7 @@ export async function parseBackup(
   { computeSha256 }: BackupOptions,
   onProgress: ProgressListener,
 ): Promise<ParsedFile> {
-  const json = parseJson(text);
+  const json = parseBackupJson(text);
   if (!v.is(formatSchema, json)) throw new ImportFileError('unknownLayout');
   if (v.is(newerVersionSchema, json)) throw new ImportFileError('newerVersion');
 
