@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { type ColorName, RADII, SPACING, TOUCH_TARGET_SIZE } from '@/constants/theme';
-import { useDeviceState } from '@/hooks/use-device-state';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
@@ -33,14 +32,13 @@ export function Button({ label, variant = 'primary', onPress }: Props): ReactEle
   );
 }
 
-/** Two buttons of equal width, stacked when text is large. */
+/** Two buttons side by side, or stacked where their labels do not fit. */
 export function ButtonPair({ children }: { children: [ReactNode, ReactNode] }): ReactElement {
   const styles = useStyles();
-  const { hasLargeText } = useDeviceState();
   return (
-    <View style={[styles.pair, !hasLargeText && styles.pairRow]}>
-      <View style={!hasLargeText && styles.pairColumn}>{children[0]}</View>
-      <View style={!hasLargeText && styles.pairColumn}>{children[1]}</View>
+    <View style={styles.pair}>
+      <View style={styles.pairColumn}>{children[0]}</View>
+      <View style={styles.pairColumn}>{children[1]}</View>
     </View>
   );
 }
@@ -56,12 +54,7 @@ const useStyles = createThemedStyles((colors) => ({
   secondary: { backgroundColor: colors.surfaceTint },
   text: { minHeight: TOUCH_TARGET_SIZE, paddingVertical: 0 },
   destructive: { backgroundColor: colors.error },
-  destructiveOutline: {
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  pair: { gap: SPACING.xs },
-  pairRow: { flexDirection: 'row' },
-  pairColumn: { flex: 1 },
+  destructiveOutline: { backgroundColor: colors.surface, boxShadow: `0 0 0 1px ${colors.border}` },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  pairColumn: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 }));

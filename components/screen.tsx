@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/theme';
+import { useDeviceState } from '@/hooks/use-device-state';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 /** The background and safe area of a screen that brings its own scrolling list. */
@@ -27,27 +28,30 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactElemen
 
 type Props = {
   children: ReactNode;
-  /** Stays above the keyboard and the home indicator. */
+  /** Stays above the keyboard. With large text it scrolls, as it would leave no room there. */
   footer?: ReactNode;
 };
 
 export function Screen({ children, footer }: Props): ReactElement {
   const styles = useStyles();
+  const { hasLargeText } = useDeviceState();
+  const footerBar = footer && <ScreenFooter>{footer}</ScreenFooter>;
   return (
     <ScreenFrame>
       {/* Android needs the padding too: an edge-to-edge window does not resize for the keyboard. */}
       <KeyboardAvoidingView enabled={Boolean(footer)} behavior="padding" style={styles.body}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            screenStyles.column,
-            styles.content,
-            !footer && screenStyles.snackbarClearance,
-          ]}
+          contentContainerStyle={styles.scrollContent}
         >
-          {children}
+          <View
+            style={[screenStyles.column, styles.content, !footer && screenStyles.snackbarClearance]}
+          >
+            {children}
+          </View>
+          {hasLargeText && footerBar}
         </ScrollView>
-        {footer && <ScreenFooter>{footer}</ScreenFooter>}
+        {!hasLargeText && footerBar}
       </KeyboardAvoidingView>
     </ScreenFrame>
   );
@@ -76,6 +80,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.backgroundCircle,
   },
   body: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: SPACING.sm, paddingBottom: SPACING.md },
   footer: { gap: SPACING.xs, paddingTop: SPACING.xs },
 }));

@@ -137,7 +137,7 @@ export const en = {
     chartTitle: 'Daily totals',
     goalLegend: 'Goal',
     partial: 'Trends fill in as you log',
-    empty: 'Log your first drink to see 7-day and 30-day trends here.',
+    empty: 'Log your first drink to see your last 7 and 30 days here.',
   },
   settings: {
     logging: 'Logging',

@@ -8,6 +8,7 @@ import { Icon } from '@/components/icon';
 import { IconTile } from '@/components/icon-tile';
 import { WrappingRow } from '@/components/wrapping-row';
 import { RADII, SPACING } from '@/constants/theme';
+import { useDeviceState } from '@/hooks/use-device-state';
 import { useFormatter } from '@/hooks/use-formatter';
 import { createThemedStyles } from '@/hooks/use-theme';
 import type { ImportPreview } from '@/services/importer';
@@ -28,13 +29,16 @@ type Props = { fileName: string; preview: ImportPreview };
 export function ImportSummaryCard({ fileName, preview }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { hasLargeText } = useDeviceState();
   const { formatNumber, formatDateRange } = useFormatter();
   return (
     <Card radius="largeCard" style={styles.card}>
       <View style={styles.header}>
-        <IconTile size="large">
-          <Icon name="document-text-outline" size={26} />
-        </IconTile>
+        {!hasLargeText && (
+          <IconTile size="large">
+            <Icon name="document-text-outline" size={26} />
+          </IconTile>
+        )}
         <View style={styles.headerTexts}>
           <AppText role="heading" variant="heading">
             {t(`import.sources.${preview.file.source}`)}

@@ -68,7 +68,8 @@ export function SetupScreen(): ReactElement {
   );
 
   return (
-    <Screen footer={footer}>
+    // The key starts each step scrolled to the top.
+    <Screen key={step} footer={footer}>
       <StepIndicator stepIndex={SETUP_STEPS.indexOf(step)} stepCount={SETUP_STEPS.length} />
       {step === 'welcome' ? <WelcomeStep /> : <StepHeading step={step} />}
       {step === 'goal' && <AmountField size="large" label={t('settings.goal')} input={goalInput} />}

@@ -21,7 +21,7 @@ import { TotalCard } from './total-card';
 
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
-  const { today } = useDeviceState();
+  const { today, isSmallScreen, hasLargeText } = useDeviceState();
   const { goals } = useStoredSettings();
   const { formatDate } = useFormatter();
   const [formTarget, setFormTarget] = useState<EntryFormTarget | null>(null);
@@ -39,6 +39,10 @@ export function TodayScreen(): ReactElement {
     setFormTarget({ entry });
   }
 
+  const presets = <PresetRow onCustomPress={() => setFormTarget({})} />;
+  // Here the total's card fills the screen, and would push the presets under the snackbar.
+  const arePresetsFirst = isSmallScreen && hasLargeText;
+
   return (
     <>
       <Screen>
@@ -51,8 +55,9 @@ export function TodayScreen(): ReactElement {
         {isError && <LoadError onRetry={refetch} />}
         {day && listedDay && !isError && (
           <>
+            {arePresetsFirst && presets}
             <TotalCard day={summarizeDay(day.total, goals)} latestEntry={day.latestEntries[0]} />
-            <PresetRow onCustomPress={() => setFormTarget({})} />
+            {!arePresetsFirst && presets}
             <LatestEntries
               entries={listedDay.latestEntries}
               entryCount={listedDay.total.count}

@@ -29,7 +29,9 @@ export function TotalCard({ day, latestEntry }: Props): ReactElement {
 
   // The compact layout gives the chip its own line and leaves more width for the total.
   const isCompact = isSmallScreen || hasLargeText;
-  const fitsLargeType = totalMl < (isSmallScreen ? 10_000 : 100_000);
+  const hasFiveDigits = totalMl >= 10_000;
+  const fitsLargeType = !(isCompact && hasFiveDigits) && !(isSmallScreen && hasLargeText);
+  const regularGlassWidth = hasFiveDigits ? 70 : 86;
   const chip = (
     <View style={styles.chipLine}>
       {latestEntry ? (
@@ -51,13 +53,17 @@ export function TotalCard({ day, latestEntry }: Props): ReactElement {
             <AppText variant={fitsLargeType ? 'total' : 'title'} isTabular testID="today-total">
               {formatNumber(totalMl)}
             </AppText>
-            <AppText variant="button" color="textSubtle">
+            <AppText variant={hasLargeText ? 'compactStrong' : 'button'} color="textSubtle">
               {t('common.unit')}
             </AppText>
           </View>
           {!isCompact && chip}
         </View>
-        <WaterGlass width={isCompact ? 56 : 86} progress={progress} totalMl={totalMl} />
+        <WaterGlass
+          width={isCompact ? 56 : regularGlassWidth}
+          progress={progress}
+          totalMl={totalMl}
+        />
       </View>
       {isCompact && chip}
       <ProgressBar label={t('today.progress')} progress={progress} />

@@ -25,7 +25,7 @@ export function TrendStatistics({ trend }: { trend: Trend }): ReactElement {
     {
       label: t('trends.daysAtGoal'),
       value: t('trends.daysAtGoalValue', { reachedDayCount, dayCount: rangeDayCount }),
-      caption: formatDateRange(trend.range, 'monthDay'),
+      caption: formatDateRange(trend.range, isSmallScreen ? 'numericDate' : 'monthDay'),
     },
   ];
 
