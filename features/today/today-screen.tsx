@@ -56,7 +56,10 @@ export function TodayScreen(): ReactElement {
         {day && listedDay && !isError && (
           <>
             {arePresetsFirst && presets}
-            <TotalCard day={summarizeDay(day.total, goals)} latestEntry={day.latestEntries[0]} />
+            <TotalCard
+              day={summarizeDay(day.total, goals)}
+              latestEntry={listedDay.latestEntries[0]}
+            />
             {!arePresetsFirst && presets}
             <LatestEntries
               entries={listedDay.latestEntries}

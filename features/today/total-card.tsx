@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,7 +22,9 @@ export function TotalCard({ day, latestEntry }: Props): ReactElement {
   const { isSmallScreen, hasLargeText } = useDeviceState();
   const { formatNumber } = useFormatter();
   const { totalMl, goalMl } = day;
-  const progress = getProgress(day);
+  // Deferred, so that starting the animations never delays the number.
+  const progress = useDeferredValue(getProgress(day));
+  const animatedTotalMl = useDeferredValue(totalMl);
   const status = day.reached
     ? t('day.reached')
     : t('day.remaining', { amountMl: getRemainingMl(day) });
@@ -62,7 +64,7 @@ export function TotalCard({ day, latestEntry }: Props): ReactElement {
         <WaterGlass
           width={isCompact ? 56 : regularGlassWidth}
           progress={progress}
-          totalMl={totalMl}
+          totalMl={animatedTotalMl}
         />
       </View>
       {isCompact && chip}
