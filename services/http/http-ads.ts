@@ -46,7 +46,11 @@ export function createHttpAds(
         ? { language, personalized: true, advertisingId }
         : { language, personalized: false };
       const responseBody = await postJson(url, request, timeoutMs);
-      return responseBody === '' ? null : v.parse(bannerSchema, JSON.parse(responseBody));
+      if (responseBody === '') return null;
+
+      const banner = v.parse(bannerSchema, JSON.parse(responseBody));
+      // The platform's image loader stores cookies, which would identify the device.
+      return request.personalized ? banner : { ...banner, imageUrl: undefined };
     },
   };
 }

@@ -30,8 +30,14 @@ async function createAds({ settings, advertisingId = 'id-1', ...options } = {}) 
 
 test('a valid banner is returned', async () => {
   server.respond = (response) => response.end(JSON.stringify(BANNER));
-  const ads = await createAds();
+  const ads = await createAds({ settings: { personalizedAds: true } });
   expect(await ads.loadBanner()).toEqual(BANNER);
+});
+
+test('a non-personalized banner has no image, whose host could set a cookie', async () => {
+  server.respond = (response) => response.end(JSON.stringify(BANNER));
+  const ads = await createAds();
+  expect(await ads.loadBanner()).toEqual({ ...BANNER, imageUrl: undefined });
 });
 
 test('status 204 means no banner', async () => {
