@@ -1,3 +1,6 @@
+// Neither UTC nor the test clock's zone, so that code which reads the host's zone fails.
+process.env.TZ = 'America/Los_Angeles';
+
 const SHARED_CONFIG = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',

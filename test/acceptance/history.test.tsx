@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  advanceTime,
   expectText,
   launchApp,
   listEntryLabels,
@@ -70,11 +71,17 @@ test('a drink can be added to a selected day that has no entries', async () => {
   expect(screen.getByLabelText('Monday, Jan 4, 200 ml of 2,000 ml')).toBeOnTheScreen();
 });
 
-test('a drink logged while History is hidden appears on return', async () => {
-  await openHistory([]);
-  for (const label of ['Today', 'Log 250 ml', 'History']) await pressControl(label);
-  expect(listEntryLabels()).toEqual(['250 ml, 3:41 PM']);
-});
+test.each([0, 10])(
+  'a drink logged after History was hidden for %i minutes appears on return',
+  async (minuteCount) => {
+    await openHistory([]);
+    await pressControl('Today');
+    await advanceTime(minuteCount * 60_000);
+    await pressControl('Log 250 ml');
+    await pressControl('History');
+    expect(listEntryLabels()).toEqual([`250 ml, 3:${41 + minuteCount} PM`]);
+  },
+);
 
 describe('after travel from Seoul to Los Angeles', () => {
   const ENTRY_LABEL = '500 ml, 8:00 AM (UTC+09:00)';
