@@ -13,7 +13,7 @@ import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { StatusMessage } from '@/components/status-message';
 import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROW_COUNT } from '@/constants/limits';
-import { DURATIONS_MS, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { ImportSummary } from '@/services/importer';
 import { DATE_ORDERS, type DateOrder, type FileErrorCode } from '@/types/import';
@@ -37,7 +37,7 @@ export function ImportProgressStep({ phase, progress }: ProgressProps): ReactEle
       />
       <StatusMessage icon="document-text-outline" title={title} text={t(`import.${phase}Note`)}>
         <Card style={styles.progressCard}>
-          <ProgressBar label={title} progress={progress} durationMs={DURATIONS_MS.short} />
+          <ProgressBar label={title} progress={progress} durationMs={0} />
           <AppText
             aria-hidden
             variant="secondaryStrong"
