@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '@/hooks/use-services';
 import { useStoredSettings } from '@/hooks/use-stored-settings';
@@ -18,8 +18,10 @@ type HistoryItems = {
 export function useHistoryItems(selectedDate: LocalDate | undefined): HistoryItems {
   const { entryReader } = useServices();
   const { goals } = useStoredSettings();
-  const { data, status, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: ['entries', 'history', selectedDate],
+  const queryClient = useQueryClient();
+  const queryKey = ['entries', 'history', selectedDate];
+  const { data, status, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+    queryKey,
     // Each page carries its date, as the previous date's pages stay visible while these load.
     queryFn: async ({ pageParam }) => ({
       ...(await entryReader.readHistoryPage(pageParam)),
@@ -31,11 +33,17 @@ export function useHistoryItems(selectedDate: LocalDate | undefined): HistoryIte
     subscribed: useIsFocused(),
   });
 
+  function loadNextPage(): void {
+    // fetchNextPage marks every loaded page as fresh, which would hide a write made since.
+    if (hasNextPage && !queryClient.getQueryState(queryKey)?.isInvalidated) {
+      void fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
   return {
     items: data ? buildHistoryItems(data.pages, goals, data.pages[0]?.selectedDate) : [],
     status,
-    // Cancelling a refetch that a write started would leave the loaded pages stale.
-    loadNextPage: () => void fetchNextPage({ cancelRefetch: false }),
+    loadNextPage,
     reloadItems: () => void refetch(),
   };
 }

@@ -9,7 +9,7 @@ import {
   pressControl,
   simulateEvent,
 } from '@/test/support/app';
-import { addDrink, readDrinks } from '@/test/support/services';
+import { addDrink, changeSettings, readDrinks } from '@/test/support/services';
 
 async function openHistory(drinks, options) {
   const services = await launchApp({
@@ -82,6 +82,15 @@ test.each([0, 10])(
     expect(listEntryLabels()).toEqual([`250 ml, 3:${41 + minuteCount} PM`]);
   },
 );
+
+test('a drink logged before a goal change, both with History hidden, appears on return', async () => {
+  const services = await openHistory([[500, '2027-01-08T08:00:00+09:00']]);
+  await pressControl('Today');
+  await pressControl('Log 250 ml');
+  await simulateEvent(() => changeSettings(services, { goalMl: 2500 }));
+  await pressControl('History');
+  expect(listEntryLabels()).toEqual(['250 ml, 3:41 PM', '500 ml, 8:00 AM']);
+});
 
 describe('after travel from Seoul to Los Angeles', () => {
   const ENTRY_LABEL = '500 ml, 8:00 AM (UTC+09:00)';

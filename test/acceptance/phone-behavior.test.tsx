@@ -1,12 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import {
-  BackHandler,
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  ScrollView,
-  StyleSheet,
-} from 'react-native';
+import { BackHandler, KeyboardAvoidingView, Modal, Platform, ScrollView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import {
@@ -21,21 +14,12 @@ import {
   waitUntilIdle,
 } from '@/test/support/app';
 import { addDrink } from '@/test/support/services';
+import { getStyle, sumAncestorStyle } from '@/test/support/styles';
 
 function listHostElements(predicate) {
   return screen.UNSAFE_root.findAll(
     (element) => typeof element.type === 'string' && predicate(element),
   );
-}
-
-function getStyle(element) {
-  return StyleSheet.flatten(element.props.style) ?? {};
-}
-
-function sumAncestorStyle(element, property) {
-  if (!element) return 0;
-  const value = typeof element.type === 'string' ? (getStyle(element)[property] ?? 0) : 0;
-  return value + sumAncestorStyle(element.parent, property);
 }
 
 async function mountEveryTab() {

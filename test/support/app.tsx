@@ -6,6 +6,7 @@ import { createFakeAds } from '@/test/fakes/fake-ads';
 import { createFakeTelemetry } from '@/test/fakes/fake-telemetry';
 
 import { createTestServices, launchServices } from './services';
+import { sumAncestorStyle } from './styles';
 
 const SETTLE_STEP_MS = 50;
 const SETTLE_STEP_COUNT = 10;
@@ -92,8 +93,12 @@ export async function finishDefaultSetup() {
   await pressControl('Finish');
 }
 
+/** Returns labels from top to bottom. FlashList positions its cells regardless of tree order. */
 export function listLabels(pattern) {
-  return screen.queryAllByLabelText(pattern).map((element) => element.props.accessibilityLabel);
+  return screen
+    .queryAllByLabelText(pattern)
+    .sort((first, second) => sumAncestorStyle(first, 'top') - sumAncestorStyle(second, 'top'))
+    .map((element) => element.props.accessibilityLabel);
 }
 
 export function listEntryLabels() {
