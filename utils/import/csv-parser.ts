@@ -43,6 +43,18 @@ function parseRecord(
   }
 }
 
+async function detectColumnDateOrder(
+  header: CsvHeader,
+  records: CsvRecord[],
+  onProgress: ProgressListener,
+): Promise<DateOrder> {
+  const getDateText = (record: CsvRecord): string => {
+    const getCell = createCellReader(header, record);
+    return splitDateTimeCell(getCell(header.layout.dateColumn)).dateText;
+  };
+  return detectDateOrder(new Set(await mapInBatches(records, getDateText, onProgress)));
+}
+
 export async function parseCsv(
   fileText: string,
   options: CsvOptions,
@@ -53,16 +65,10 @@ export async function parseCsv(
   const header = findCsvHeader(text);
   const records = readCsvRecords(text, header);
 
-  const dateTexts = await mapInBatches(
-    records,
-    (record) =>
-      splitDateTimeCell(createCellReader(header, record)(header.layout.dateColumn)).dateText,
-    scaleProgress(onProgress, 0, 0.2),
-  );
-  const context = {
-    ...options,
-    dateOrder: options.dateOrder ?? detectDateOrder(new Set(dateTexts)),
-  };
+  const dateOrder =
+    options.dateOrder ??
+    (await detectColumnDateOrder(header, records, scaleProgress(onProgress, 0, 0.2)));
+  const context = { ...options, dateOrder };
   const rows = await mapInBatches(
     records,
     (record) => parseRecord(header, record, context),
