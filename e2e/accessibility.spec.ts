@@ -2,8 +2,8 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { test } from './app';
+import { FLOWS, waitUntilIdle } from './flows';
 import { listClippedTexts, listSmallTargets } from './layout-checks';
-import { TOURS, waitUntilIdle } from './tours';
 
 async function listSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
@@ -17,10 +17,10 @@ async function listLayoutFaults(page) {
 }
 
 function testEveryState(listFaults, query) {
-  for (const runTour of TOURS) {
-    test(runTour.name, async ({ app, page }) => {
+  for (const runFlow of FLOWS) {
+    test(runFlow.name, async ({ app, page }) => {
       await app.openApp(query);
-      await runTour(app, async (stateName) => {
+      await runFlow(app, async (stateName) => {
         await waitUntilIdle(page);
         expect.soft(await listFaults(page), stateName).toEqual([]);
       });

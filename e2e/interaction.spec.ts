@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test } from './app';
-import { waitUntilIdle } from './tours';
+import { waitUntilIdle } from './flows';
 
 test.beforeEach(({ app }) => app.openApp());
 

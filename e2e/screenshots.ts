@@ -1,6 +1,6 @@
-// Writes every state of every tour to screenshots/<variant>/<state>.png.
+// Writes every state of every flow to screenshots/<variant>/<state>.png.
 import { test } from './app';
-import { TOURS, waitUntilIdle } from './tours';
+import { FLOWS, waitUntilIdle } from './flows';
 
 const DEVICES = [
   { name: '390x844', viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
@@ -26,8 +26,8 @@ for (const { name, viewport, insets, query, locale, colorScheme } of VARIANTS) {
   test.describe(variantName, () => {
     test.use({ viewport, locale, colorScheme, deviceScaleFactor: 2 });
 
-    for (const runTour of TOURS) {
-      test(runTour.name, async ({ app, page, context }) => {
+    for (const runFlow of FLOWS) {
+      test(runFlow.name, async ({ app, page, context }) => {
         const session = await context.newCDPSession(page);
         await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
         await app.openApp(query);
@@ -35,7 +35,7 @@ for (const { name, viewport, insets, query, locale, colorScheme } of VARIANTS) {
           content: '[data-testid=dev-panel] { display: none } * { outline: none }',
         });
 
-        await runTour(app, async (stateName) => {
+        await runFlow(app, async (stateName) => {
           await waitUntilIdle(page);
           await page.screenshot({ path: `screenshots/${variantName}/${stateName}.png` });
         });

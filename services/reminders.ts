@@ -58,9 +58,9 @@ export function createReminderService(dependencies: Dependencies): ReminderServi
     appliedScheduleKey = EMPTY_SCHEDULE_KEY;
   }
 
-  async function applySchedule(current: StoredSettings): Promise<ReminderProblem | null> {
-    const times = listReminderTimes(current);
-    const texts = getTexts(current);
+  async function applySchedule(currentSettings: StoredSettings): Promise<ReminderProblem | null> {
+    const times = listReminderTimes(currentSettings);
+    const texts = getTexts(currentSettings);
     const scheduleKey = JSON.stringify([times, texts, clock.getTimeZone()]);
     try {
       const permission = await scheduler.getPermission();
@@ -90,20 +90,22 @@ export function createReminderService(dependencies: Dependencies): ReminderServi
   }
 
   async function syncSchedule(): Promise<ReminderProblem | null> {
-    const current = await settings.readSettings();
-    if (!current.remindersEnabled) {
+    const currentSettings = await settings.readSettings();
+    if (!currentSettings.remindersEnabled) {
       await clearSchedule();
-      await clearResolvedProblem(current);
+      await clearResolvedProblem(currentSettings);
       return null;
     }
-    const problem = await applySchedule(current);
+    const problem = await applySchedule(currentSettings);
     if (problem) await disableReminders(problem);
     return problem;
   }
 
-  async function requestPermission(current: StoredSettings): Promise<ReminderProblem | null> {
+  async function requestPermission(
+    currentSettings: StoredSettings,
+  ): Promise<ReminderProblem | null> {
     try {
-      const permission = await scheduler.requestPermission(getTexts(current));
+      const permission = await scheduler.requestPermission(getTexts(currentSettings));
       return permission === 'denied' ? 'denied' : null;
     } catch (error) {
       logFailure(error);

@@ -23,8 +23,8 @@ export function getSurfaceY(level: number): number {
 /** `phase` counts wavelengths. The wave is lowest at multiples of 0.5, where it rests. */
 export function buildWavePath(level: number, phase: number): string {
   'worklet';
-  const swell = 1 + 0.7 * Math.sin(2 * Math.PI * phase) ** 2;
-  const amplitude = 8 * swell * Math.min(1, level * 10);
+  const amplitudeFactor = 1 + 0.7 * Math.sin(2 * Math.PI * phase) ** 2;
+  const amplitude = 8 * amplitudeFactor * Math.min(1, level * 10);
   const startX = (phase - Math.floor(phase) - 1.25) * WAVELENGTH;
   const firstCrest = `q${WAVELENGTH / 4} ${-amplitude} ${WAVELENGTH / 2} 0`;
   const laterCurves = `t${WAVELENGTH / 2} 0`.repeat(4);
